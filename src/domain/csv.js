@@ -1,0 +1,87 @@
+import Papa from 'papaparse';
+import { computeMetrics } from './metrics';
+import { estimateRange } from './range';
+import { sortRecords } from './records';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+// The default pattern of papaparse does not match a multi-line value.
+const FORMULA_PATTERN = /^[\t\r]|^\s*[=+\-@]/;
+
+const RECORD_COLUMNS = [
+  'vehicle',
+  'date',
+  'odometer_km',
+  'energy_kwh',
+  'amount',
+  'soc_before',
+  'soc_after',
+  'note',
+];
+const SUMMARY_COLUMNS = [
+  'vehicle',
+  'charges',
+  'distance_km',
+  'energy_kwh',
+  'amount',
+  'cost_per_100_km',
+  'kwh_per_100_km',
+  'full_range_km',
+  'practical_range_km',
+  'range_stage',
+];
+
+function formatCsv(columns, rows) {
+  const text = Papa.unparse([columns, ...rows], {
+    escapeFormulae: FORMULA_PATTERN,
+  });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
+}
+
+function padTwoDigits(value) {
+  return value < 10 ? `0${value}` : value;
+}
+
+// Date getters are about ten times faster than dayjs formatting on Hermes.
+function formatLocalMinute(timestamp) {
+  const date = new Date(timestamp);
+  const month = padTwoDigits(date.getMonth() + 1);
+  const day = padTwoDigits(date.getDate());
+  const hours = padTwoDigits(date.getHours());
+  const minutes = padTwoDigits(date.getMinutes());
+  return `${date.getFullYear()}-${month}-${day} ${hours}:${minutes}`;
+}
+
+export function formatRecordsCsv(vehicles, records) {
+  const namesById = new Map(vehicles.map(({ id, name }) => [id, name]));
+  const rows = sortRecords(records).map(record => [
+    namesById.get(record.vehicleId),
+    formatLocalMinute(record.chargedAt),
+    record.odometerKm,
+    record.energyKwh,
+    record.amount,
+    record.socBefore,
+    record.socAfter,
+    record.note,
+  ]);
+  return formatCsv(RECORD_COLUMNS, rows);
+}
+
+export function formatSummaryCsv(vehicles, recordsByVehicleId) {
+  const rows = vehicles.map(({ id, name }) => {
+    const metrics = computeMetrics(recordsByVehicleId[id]);
+    const range = estimateRange(recordsByVehicleId[id]);
+    return [
+      name,
+      metrics.chargeCount,
+      metrics.distanceKm,
+      metrics.totalEnergyKwh,
+      metrics.totalAmount,
+      metrics.costPer100Km,
+      metrics.energyPer100Km,
+      range.fullRangeKm,
+      range.practicalRangeKm,
+      range.stage,
+    ];
+  });
+  return formatCsv(SUMMARY_COLUMNS, rows);
+}
