@@ -49,6 +49,14 @@ export function formatDate(timestamp) {
   return dayjs(timestamp).format('MMM D, YYYY');
 }
 
+export function formatDateRange(startTimestamp, endTimestamp) {
+  const start = dayjs(startTimestamp);
+  const startText = start.isSame(endTimestamp, 'year')
+    ? start.format('MMM D')
+    : formatDate(start);
+  return `${startText} – ${formatDate(endTimestamp)}`;
+}
+
 export function formatRelativeDate(timestamp, now) {
   const date = dayjs(timestamp);
   if (date.isSame(now, 'day')) {
