@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../config/tokens';
+
+/** The base of every control: a thumb-sized target that shows when it is pressed. */
+export function Touchable({ role = 'button', style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,24 @@
+import { useCallback, useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { loadStoredData } from '../store/thunks/launch';
+import { refreshOwnership } from '../store/thunks/purchase';
+import { useForegroundEffect } from './useForegroundEffect';
+import { useServices } from './useServices';
+
+/** Loads the ledger at launch, and checks for a purchase then and on each foreground. */
+export function useStartup() {
+  const dispatch = useDispatch();
+  const { files } = useServices();
+  const checkOwnership = useCallback(
+    () => dispatch(refreshOwnership()),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    dispatch(loadStoredData()).then(checkOwnership);
+    // Best effort: the system also evicts cached files.
+    files.removeCachedFiles().catch(() => {});
+  }, [checkOwnership, dispatch, files]);
+
+  useForegroundEffect(checkOwnership);
+}
