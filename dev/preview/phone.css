@@ -12,3 +12,7 @@ body,
 * {
   scrollbar-width: none;
 }
+/* Multi-line inputs grow with their text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -64,11 +64,9 @@ export function buildReport(sortedRecords, periodKey) {
   const previousPeriodKey = shiftPeriodKey(periodKey, -1);
   const previousSums = sumPeriod(sortedRecords, previousPeriodKey);
   return {
-    periodKey,
     metrics,
     range,
     previousPeriodKey,
-    previousMetrics: deriveMetrics(previousSums),
     changes:
       previousSums.chargeCount === 0
         ? null

@@ -29,6 +29,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
+      isDisabled={isDisabled}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
       style={[
@@ -36,7 +37,7 @@ export function Button({
         variant !== 'text' && styles.tall,
         background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
-        isDisabled && styles.disabled,
+
         style,
       ]}
     >
@@ -60,9 +61,9 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      isDisabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.iconButton, isDisabled && styles.disabled, style]}
+      style={[styles.iconButton, style]}
     >
       <Glyph icon={icon} size={24} color={color} />
     </Touchable>
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   tall: { minHeight: 54 },
-  disabled: { opacity: 0.35 },
+
   label: { flexShrink: 1, textAlign: 'center' },
   iconButton: { alignItems: 'center' },
   link: {

@@ -91,7 +91,7 @@ export function TextField({
         error={invalid}
         multiline={multiline}
         maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
-        left={prefix && <TextInput.Affix text={`${prefix} `} />}
+        left={prefix && <TextInput.Affix text={prefix} />}
         style={{ backgroundColor: isOnCard ? colors.card : colors.background }}
         outlineStyle={styles.outline}
         contentStyle={[
@@ -144,7 +144,7 @@ export function NoteField() {
 }
 
 const styles = StyleSheet.create({
-  message: { marginTop: 5, paddingHorizontal: 14 },
+  message: { marginTop: 5, paddingLeft: 14 },
   outline: { borderRadius: RADII.input },
   singleLineText: { fontFamily: FONTS.semiBold },
   unit: {

@@ -2,11 +2,22 @@ import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../config/tokens';
 
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
-export function Touchable({ role = 'button', style, ...pressableProps }) {
+export function Touchable({
+  role = 'button',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      disabled={isDisabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );
@@ -18,5 +29,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
+  disabled: { opacity: 0.35 },
   pressed: { opacity: 0.65 },
 });

@@ -73,7 +73,9 @@ export const RecordRow = memo(function RecordRow({ record, previousRecord }) {
         <Fill>
           <Row isSpread isWrapping>
             <Typography variant="smallFigure">{energy}</Typography>
-            <Typography variant="smallFigure">{amount}</Typography>
+            <Typography variant="smallFigure" style={styles.amount}>
+              {amount}
+            </Typography>
           </Row>
           <Row isSpread isWrapping>
             <Caption>{odometer}</Caption>
@@ -109,6 +111,7 @@ const useStyles = createUseStyles(colors => ({
     backgroundColor: colors.chip,
   },
   month: { marginTop: -3, marginBottom: 2 },
+  amount: { marginLeft: 'auto' },
   details: { marginTop: 6 },
   note: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
 }));

@@ -17,6 +17,7 @@ import {
   METRICS,
   toFigure,
 } from '../../components/ledger/metricFormats';
+import { SPACING } from '../../config/tokens';
 import {
   formatPeriod,
   formatPeriodToDate,
@@ -24,10 +25,13 @@ import {
 } from '../../domain/periods';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectCurrency } from '../../store/selectors';
 
 const ROWS_PER_PAGE = 12;
-const FONT_SIZE_RANGE = { min: 11, max: 13 };
+const FONT_SIZE_RANGE = { min: 10.5, max: 13 };
+const NARROW_PADDING = 10;
+const COLUMN_GAP_EM = 0.5;
 const HEADER_FONT_RATIO = 0.88;
 const COLUMNS = [
   { metricName: 'totalAmount', header: 'Cost' },
@@ -41,8 +45,12 @@ function getMarker(period) {
   return period.baselineCount > 0 ? '*' : '';
 }
 
+function formatRowLabel(period) {
+  return formatPeriod(period.periodKey, 'short') + getMarker(period);
+}
+
 /** Returns the widths, in em, of the period column and of each of `COLUMNS`. */
-function measureColumns(periods, currency) {
+function measureColumns(periods, unitLabel, currency) {
   const measure = (header, getText) =>
     Math.max(
       max(header.split('\n'), line =>
@@ -51,9 +59,11 @@ function measureColumns(periods, currency) {
       max(periods, period => estimateTextWidth(getText(period), 1)),
     );
   return [
-    measure('Quarter', period => formatPeriod(period.periodKey, 'short')),
-    ...COLUMNS.map(({ metricName, header }) =>
-      measure(header, period => toFigure(metricName, period, currency).value),
+    measure(unitLabel, formatRowLabel),
+    ...COLUMNS.map(
+      ({ metricName, header }) =>
+        COLUMN_GAP_EM +
+        measure(header, period => toFigure(metricName, period, currency).value),
     ),
   ];
 }
@@ -86,7 +96,7 @@ function GridRow({ period, currency, today, grid: { widths, fontSize } }) {
     <Row gap={0}>
       <View style={{ flex: widths[0] }}>
         <Typography variant="captionStrong" style={{ fontSize }}>
-          {formatPeriod(period.periodKey, 'short') + getMarker(period)}
+          {formatRowLabel(period)}
         </Typography>
         {isCurrentPeriod(period.periodKey, today) && (
           <Footnote style={{ fontSize: fontSize * HEADER_FONT_RATIO }}>
@@ -141,17 +151,19 @@ function describePeriod(period, currency, today) {
 /** The newest `periods` as a grid, or as stacked rows when six columns would be illegible. */
 export function PeriodTable({ periods, unitLabel, today }) {
   const currency = useSelector(selectCurrency);
-  const availableWidth = useCardContentWidth() / useFontScale();
+  const padding = useIsNarrow() ? NARROW_PADDING : SPACING.padding;
+  const contentWidth = useCardContentWidth() + 2 * (SPACING.padding - padding);
+  const availableWidth = contentWidth / useFontScale();
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const shownPeriods = periods.slice(-rowCount).reverse();
 
-  const widths = measureColumns(shownPeriods, currency);
+  const widths = measureColumns(shownPeriods, unitLabel, currency);
   const fontSize = Math.min(FONT_SIZE_RANGE.max, availableWidth / sum(widths));
   const grid = fontSize >= FONT_SIZE_RANGE.min ? { widths, fontSize } : null;
   const PeriodRow = grid ? GridRow : StackedRow;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { paddingHorizontal: padding }]}>
       {grid && <GridHeader unitLabel={unitLabel} grid={grid} />}
       {shownPeriods.map((period, index) => (
         <Fragment key={period.periodKey}>

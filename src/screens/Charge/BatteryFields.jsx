@@ -28,7 +28,7 @@ export function BatteryFields({ draft, previousRecord, focusesAfter }) {
           Optional. The drop from one charge to the next shows how far a full
           battery takes you.
         </Caption>
-        <View>
+        <View style={styles.fields}>
           <Row gap={10}>
             <Fill>
               <NumberField
@@ -66,4 +66,5 @@ export function BatteryFields({ draft, previousRecord, focusesAfter }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  fields: { marginTop: 3 },
 });

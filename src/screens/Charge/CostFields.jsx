@@ -2,27 +2,21 @@ import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chip } from '../../components/common/Chip';
+import { estimateTextWidth } from '../../components/common/estimateTextWidth';
 import { FieldError, NumberField } from '../../components/common/FormField';
 import { WarningNotice } from '../../components/common/Notice';
 import { Fill, Row } from '../../components/common/Row';
-import { Caption } from '../../components/common/Typography';
 import { getEnergyWarning } from '../../domain/chargeWarnings';
-import { formatMoney } from '../../domain/format';
 import { formatNumberInput } from '../../domain/numberInput';
-import {
-  computeAmount,
-  FREE_PRICE,
-  roundPricePerKwh,
-  suggestPrices,
-} from '../../domain/prices';
+import { computeAmount, FREE_PRICE } from '../../domain/prices';
 import { toNumberOrNull } from '../../hooks/fieldSchemas';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useServices } from '../../hooks/useServices';
-import {
-  selectCurrency,
-  selectRecords,
-  selectVehicle,
-} from '../../store/selectors';
+import { selectCurrency, selectVehicle } from '../../store/selectors';
+import { PriceChips } from './PriceChips';
+
+// Narrower fields would hide digits, so the two wrap onto separate lines.
+const MIN_FIELD_WIDTH = 122;
 
 function formatAmountAtPrice(price, energyKwh) {
   if (price === FREE_PRICE) {
@@ -39,8 +33,7 @@ export function CostFields({ energyKwh }) {
   const { haptics } = useServices();
   const currency = useSelector(selectCurrency);
   const { batteryKwh } = useSelector(selectVehicle);
-  const records = useSelector(selectRecords);
-  const [prices] = useState(() => [...suggestPrices(records), FREE_PRICE]);
+  const minWidth = MIN_FIELD_WIDTH * useFontScale();
   const [selectedPrice, setSelectedPrice] = useState(null);
 
   function fillAmount(price, pricedEnergyKwh) {
@@ -63,9 +56,9 @@ export function CostFields({ energyKwh }) {
 
   return (
     <>
-      <View style={styles.fields}>
-        <Row gap={10} align="flex-start">
-          <Fill>
+      <View>
+        <Row gap={10} isWrapping style={styles.row}>
+          <Fill style={{ minWidth }}>
             <NumberField
               name="energyKwh"
               label="Energy"
@@ -74,7 +67,9 @@ export function CostFields({ energyKwh }) {
               onChangeText={handleEnergyChange}
             />
           </Fill>
-          <Fill>
+          <Fill
+            style={{ minWidth: minWidth + estimateTextWidth(currency, 16) }}
+          >
             <NumberField
               name="amount"
               label="Amount"
@@ -86,24 +81,7 @@ export function CostFields({ energyKwh }) {
         </Row>
         <FieldError name="energyKwh" />
         <FieldError name="amount" />
-        <Row role="radiogroup" gap={6} isWrapping style={styles.prices}>
-          <Caption>Use a price</Caption>
-          {prices.map((price, index) => (
-            <Chip
-              key={index}
-              isCompact
-              role="radio"
-              aria-checked={price === selectedPrice}
-              isSelected={price === selectedPrice}
-              label={
-                price === FREE_PRICE
-                  ? 'Free'
-                  : `${formatMoney(roundPricePerKwh(price), currency)}/kWh`
-              }
-              onPress={() => selectPrice(price)}
-            />
-          ))}
-        </Row>
+        <PriceChips selectedPrice={selectedPrice} onSelect={selectPrice} />
       </View>
       {energyKwh !== null && (
         <WarningNotice message={getEnergyWarning(energyKwh, batteryKwh)} />
@@ -113,6 +91,5 @@ export function CostFields({ energyKwh }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { marginTop: -2, marginBottom: -4 },
-  prices: { marginTop: 4 },
+  row: { rowGap: 8 },
 });

@@ -9,6 +9,7 @@ import { FieldError } from '../../components/common/FormField';
 import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
 import { Sheet } from '../../components/common/Sheet';
+import { SPACING } from '../../config/tokens';
 import {
   formatRelativeDate,
   formatTime,
@@ -113,5 +114,10 @@ export function DateTimeField({ initialTimestamp, timestamp }) {
 const styles = StyleSheet.create({
   chips: { rowGap: 8 },
   notice: { marginTop: 8 },
-  picker: { alignItems: 'center', paddingBottom: 8 },
+  // The iOS calendar is 320 points wide, so it needs the sheet's margins too.
+  picker: {
+    alignItems: 'center',
+    marginHorizontal: -SPACING.margin,
+    paddingBottom: 8,
+  },
 });

@@ -29,7 +29,7 @@ function ConflictLink({ record }) {
     <View style={styles.conflict}>
       <LinkButton
         icon="pencil-outline"
-        label={`Check the charge of ${formatDate(record.chargedAt)} (${formatOdometer(record.odometerKm)} km)`}
+        label={`Check the charge of ${formatDate(record.chargedAt)}`}
         // Pushed, so that this form keeps its values underneath.
         onPress={() => navigation.push('Charge', { recordId: record.id })}
       />

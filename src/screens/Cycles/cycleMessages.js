@@ -29,7 +29,7 @@ export const INVALID_REASON_MESSAGES = {
       'Check the battery levels of these charges. If you charged in between, log that charge too.',
   },
   tooSmall: {
-    cause: `Too short to measure: it takes ${MIN_CYCLE_KM} km and ${MIN_CYCLE_SOC_PCT}% of the battery.`,
+    cause: `Too short: a cycle needs ${MIN_CYCLE_KM} km and ${MIN_CYCLE_SOC_PCT}%.`,
     advice: `You charge again before the battery has dropped enough to measure. Skip a night or two now and then, so that you drive at least ${MIN_CYCLE_KM} km and use at least ${MIN_CYCLE_SOC_PCT}% between charges.`,
   },
 };

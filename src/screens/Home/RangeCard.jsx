@@ -26,7 +26,10 @@ function StageProgress({ progress }) {
   return (
     <Row gap={6} align="flex-start">
       {progress.map((fraction, index) => (
-        <Fill key={getStageName(index + 1)} style={styles.segment}>
+        <Fill
+          key={getStageName(index + 1)}
+          style={[styles.segment, index === 0 && styles.firstSegment]}
+        >
           <FractionBar fraction={fraction} />
           <Footnote maxFontSizeMultiplier={1.2}>
             {index + 1} {getStageName(index + 1)}
@@ -41,7 +44,7 @@ function TargetBadges({ range }) {
   const targets = [
     [range.validCycles, TRUSTED_TARGETS.cycleCount, ' cycles'],
     [Math.floor(range.coveredKm), TRUSTED_TARGETS.distanceKm, ' km'],
-    [range.coveredSocPct, TRUSTED_TARGETS.socPct, '% battery'],
+    [range.coveredSocPct, TRUSTED_TARGETS.socPct, '%'],
   ];
   return (
     <BadgeRow>
@@ -110,5 +113,7 @@ export function RangeCard({ records }) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.gap },
   segment: { gap: 5 },
+  // Keeps the longest stage name on one line on a narrow phone.
+  firstSegment: { minWidth: 90 },
   prompt: { marginBottom: -SPACING.gap, gap: 2 },
 });

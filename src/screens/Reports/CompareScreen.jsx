@@ -37,7 +37,7 @@ function VehicleSelection({ vehicles }) {
               key={id}
               role="checkbox"
               aria-checked={isSelected}
-              disabled={isFull && !isSelected}
+              isDisabled={isFull && !isSelected}
               isSelected={isSelected}
               icon={isSelected ? 'check' : 'plus'}
               label={name}

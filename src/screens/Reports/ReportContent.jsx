@@ -27,6 +27,8 @@ import {
 } from '../../store/selectors';
 import { MetricRow } from './MetricRow';
 
+const RANGE_TITLES = { month: 'Month-end range', year: 'Year-end range' };
+
 function CardHeading({ title, caption }) {
   return (
     <View style={styles.heading}>
@@ -142,7 +144,7 @@ export function ReportContent({ unit, periodKey, today, chartWidth }) {
       </ListCard>
       <Card>
         <RangeSummary
-          title={isUnfinished ? 'Range so far' : `Range at ${unit}'s end`}
+          title={isUnfinished ? 'Range so far' : RANGE_TITLES[unit]}
           range={range}
         />
         {range.stage === 1 && (

@@ -29,7 +29,7 @@ export function ReportImage({ ref, unit, periodKey, today, onLayout }) {
         >
           <Row gap={SPACING.gap} style={styles.header}>
             <Fill>
-              <Caption>My {unit} on electricity</Caption>
+              <Caption>My electric {unit}</Caption>
               <Typography variant="title">
                 {formatPeriodToDate(periodKey, today)}
               </Typography>

@@ -68,7 +68,7 @@ export function CurrencyScreen() {
           value={formatMoney(SAMPLE_AMOUNT, symbol)}
         />
         <Typography variant="caption" color="onHeroSecondary">
-          Only the symbol changes. Your amounts aren't converted.
+          Only the symbol changes. Nothing is converted.
         </Typography>
       </HeroCard>
       <Row role="radiogroup" isWrapping style={styles.symbols}>
@@ -105,5 +105,5 @@ export function CurrencyScreen() {
 const styles = StyleSheet.create({
   preview: { gap: 4 },
   symbols: { rowGap: 8, paddingVertical: 4 },
-  symbol: { flexGrow: 1, minWidth: '21%' },
+  symbol: { flexGrow: 1, flexBasis: '21%' },
 });

@@ -7,14 +7,14 @@ export const EXPORT_PURPOSES = {
     icon: 'file-delimited-outline',
     headline: 'Your charges in a spreadsheet',
     explanation:
-      "Opens in Excel, Numbers or Google Sheets. A CSV can't be restored, so make a backup too.",
+      "Opens in Excel, Numbers or Google Sheets. A CSV can't be restored, so back up too.",
   },
   backup: {
     title: 'Back up',
     icon: 'content-save-outline',
     headline: 'Keep a copy off this phone',
     explanation:
-      'Your charges exist only here. A backup file brings them back if you lose or change your phone.',
+      'Your charges exist only here. A backup brings them to a new phone.',
   },
 };
 
@@ -44,7 +44,7 @@ export function listExportOptions(
   const summaryOption = {
     icon: 'table',
     title: 'Vehicle summary',
-    subtitle: 'One row of totals and range per vehicle',
+    subtitle: 'One row per vehicle',
     request: { kind: 'summary', includesAllVehicles: true },
   };
   return purpose === 'csv' ? [...options, summaryOption] : options;

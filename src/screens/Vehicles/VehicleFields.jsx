@@ -14,7 +14,7 @@ export function VehicleFields({ form }) {
         <TextField
           name="name"
           label="Name"
-          placeholder="My car"
+
           nextName="batteryKwh"
           autoCorrect={false}
         />

@@ -5,6 +5,7 @@ import { writeEntitlement } from '../../services/entitlementStorage';
 import {
   selectEntitlement,
   selectIsPro,
+  selectLedgerStatus,
   selectUnsavedOrder,
 } from '../selectors';
 import { entitlementCommitted, orderReceived } from '../slices/purchaseSlice';
@@ -98,8 +99,11 @@ export const fetchPrice =
 export const refreshOwnership =
   () =>
   async (dispatch, getState, { billing }) => {
+    // Until the stored data is loaded, an existing entitlement is unknown.
+    const needsCheck =
+      selectLedgerStatus(getState()) === 'ready' && !selectIsPro(getState());
     try {
-      if (!selectIsPro(getState()) && (await billing.isPro())) {
+      if (needsCheck && (await billing.isPro())) {
         await dispatch(
           grantPro(selectUnsavedOrder(getState()) ?? { orderId: null }),
         );
