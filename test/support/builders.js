@@ -65,3 +65,17 @@ export function buildBackup({
     ...overrides,
   };
 }
+
+/** A backup of one vehicle with a record per entry of `overridesList` (see `buildRecords`). */
+export function buildBackupOf(overridesList, vehicleOverrides) {
+  return buildBackup({
+    vehicles: [buildVehicle(vehicleOverrides)],
+    records: buildRecords(overridesList),
+  });
+}
+
+/** The spec's example on December 1 and 2: ¥20.00 and 15.0 kWh per 100 km, ¥110 in total. */
+export const TWO_CHARGES = [
+  { odometerKm: 1000, energyKwh: 40, amount: 50 },
+  { odometerKm: 1300, energyKwh: 45, amount: 60 },
+];
