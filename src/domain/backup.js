@@ -14,6 +14,14 @@ import { groupRecordsByVehicle, listRecords } from './records';
 // A UTF-8 decoder substitutes this character for bytes of another encoding.
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
+function exceedsSizeLimit(text) {
+  // A UTF-16 unit takes at most 3 bytes, so a short text needs no encoding.
+  return (
+    text.length * 3 > MAX_BACKUP_BYTES &&
+    new TextEncoder().encode(text).length > MAX_BACKUP_BYTES
+  );
+}
+
 /** Returns the backup file text for `vehicles`, a subset of `ledger.vehicles`. */
 export function formatBackup(ledger, vehicles, now) {
   const text = JSON.stringify({
@@ -26,7 +34,7 @@ export function formatBackup(ledger, vehicles, now) {
     // Escaped, so that parseBackup does not take it for a decoding error.
     .replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 
-  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
+  if (exceedsSizeLimit(text)) {
     throw new UserFacingError(
       `This backup would be over ${MAX_BACKUP_MEGABYTES} MB, which is too large to restore. Export a CSV instead.`,
     );

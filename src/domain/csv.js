@@ -30,11 +30,17 @@ const SUMMARY_COLUMNS = [
   'range_stage',
 ];
 
+/** Quotes and escapes the owner's `text`. Numbers and dates never need either. */
+function formatTextCell(text) {
+  return text === null
+    ? null
+    : Papa.unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
+}
+
+/** `rows` hold formatted cells; `join` writes null as a blank. */
 function formatCsv(columns, rows) {
-  const text = Papa.unparse([columns, ...rows], {
-    escapeFormulae: FORMULA_PATTERN,
-  });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+  const lines = [columns, ...rows].map(cells => cells.join(','));
+  return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
 }
 
 function padTwoDigits(value) {
@@ -52,16 +58,18 @@ function formatLocalMinute(timestamp) {
 }
 
 export function formatRecordsCsv(vehicles, records) {
-  const namesById = new Map(vehicles.map(({ id, name }) => [id, name]));
+  const nameCellsById = new Map(
+    vehicles.map(({ id, name }) => [id, formatTextCell(name)]),
+  );
   const rows = sortRecords(records).map(record => [
-    namesById.get(record.vehicleId),
+    nameCellsById.get(record.vehicleId),
     formatLocalMinute(record.chargedAt),
     record.odometerKm,
     record.energyKwh,
     record.amount,
     record.socBefore,
     record.socAfter,
-    record.note,
+    formatTextCell(record.note),
   ]);
   return formatCsv(RECORD_COLUMNS, rows);
 }
@@ -71,7 +79,7 @@ export function formatSummaryCsv(vehicles, recordsByVehicleId) {
     const metrics = computeMetrics(recordsByVehicleId[id]);
     const range = estimateRange(recordsByVehicleId[id]);
     return [
-      name,
+      formatTextCell(name),
       metrics.chargeCount,
       metrics.distanceKm,
       metrics.totalEnergyKwh,

@@ -35,7 +35,7 @@ function getPeriodStart(periodKey, offset = 0) {
   return new Date(year, monthIndex + offset * MONTH_COUNTS[unit], 1);
 }
 
-export function getPeriodKey(dateOrTimestamp, unit) {
+function getPeriodKey(dateOrTimestamp, unit) {
   const date = dayjs(dateOrTimestamp);
   return formatPeriodKey(date.year(), date.month(), unit);
 }
@@ -52,17 +52,14 @@ export function listPeriodKeys(lastPeriodKey, count) {
   );
 }
 
-function findPeriodEndIndex(sortedRecords, periodKey, startIndex) {
-  const endTimestamp = getPeriodStart(periodKey, 1).toISOString();
-  return findIndexAtTime(sortedRecords, endTimestamp, startIndex);
-}
-
 /** Returns the half-open index range of the records in `periodKey`. */
 export function findPeriodBounds(sortedRecords, periodKey) {
-  const startTimestamp = getPeriodStart(periodKey).toISOString();
-  const startIndex = findIndexAtTime(sortedRecords, startTimestamp);
-  const endIndex = findPeriodEndIndex(sortedRecords, periodKey, startIndex);
-  return { startIndex, endIndex };
+  const findIndex = offset =>
+    findIndexAtTime(
+      sortedRecords,
+      getPeriodStart(periodKey, offset).toISOString(),
+    );
+  return { startIndex: findIndex(0), endIndex: findIndex(1) };
 }
 
 /**
@@ -74,11 +71,14 @@ export function groupByPeriod(sortedRecords, unit) {
   let startIndex = 0;
   while (startIndex < sortedRecords.length) {
     const periodKey = getPeriodKey(sortedRecords[startIndex].chargedAt, unit);
-    const endIndex = findPeriodEndIndex(
-      sortedRecords,
-      periodKey,
-      startIndex + 1,
-    );
+    const endTimestamp = getPeriodStart(periodKey, 1).toISOString();
+    let endIndex = startIndex + 1;
+    while (
+      endIndex < sortedRecords.length &&
+      sortedRecords[endIndex].chargedAt < endTimestamp
+    ) {
+      endIndex += 1;
+    }
     const metrics = deriveMetrics(
       sumRecords(sortedRecords, startIndex, endIndex),
     );

@@ -1,7 +1,7 @@
 import { least } from 'd3-array';
 import { computeChangePct, roundRatio, toTenths } from './fixedPoint';
 import { formatCount } from './format';
-import { computeDistanceKm } from './records';
+import { computeDistanceKm, computeDistanceTenths } from './records';
 
 export const MIN_CYCLE_KM = 10;
 export const MIN_CYCLE_SOC_PCT = 5;
@@ -63,7 +63,7 @@ export function computeImpliedRangeKm({ distanceKm, socUsedPct }) {
   return computeRangeKm(coverage, 100);
 }
 
-/** Sums the latest valid cycles, at most `maxCycleCount` of them. */
+/** Sums the latest valid cycles, at most `maxCycleCount`, without allocating them. */
 function sumValidCycles(sortedRecords, maxCycleCount = Infinity) {
   let cycleCount = 0;
   let distanceTenths = 0;
@@ -73,11 +73,13 @@ function sumValidCycles(sortedRecords, maxCycleCount = Infinity) {
     index > 0 && cycleCount < maxCycleCount;
     index -= 1
   ) {
-    const cycle = buildCycle(sortedRecords[index - 1], sortedRecords[index]);
-    if (cycle.valid) {
+    const fromRecord = sortedRecords[index - 1];
+    const toRecord = sortedRecords[index];
+    const cycleTenths = computeDistanceTenths(fromRecord, toRecord);
+    if (findInvalidReason(fromRecord, toRecord, cycleTenths / 10) === null) {
       cycleCount += 1;
-      distanceTenths += toTenths(cycle.distanceKm);
-      socPct += cycle.socUsedPct;
+      distanceTenths += cycleTenths;
+      socPct += fromRecord.socAfter - toRecord.socBefore;
     }
   }
   return { cycleCount, distanceTenths, socPct };

@@ -26,9 +26,9 @@ export function sortRecords(records) {
   return [...records].sort(compareRecords);
 }
 
-/** Returns the first index from `startIndex` whose `chargedAt` is not before `timestamp`. */
-export function findIndexAtTime(sortedRecords, timestamp, startIndex = 0) {
-  return timeBisector.left(sortedRecords, timestamp, startIndex);
+/** Returns the first index whose `chargedAt` is not before `timestamp`. */
+export function findIndexAtTime(sortedRecords, timestamp) {
+  return timeBisector.left(sortedRecords, timestamp);
 }
 
 export function insertRecord(sortedRecords, record) {
@@ -49,8 +49,12 @@ export function findNeighbors(otherRecords, record) {
   };
 }
 
+export function computeDistanceTenths(fromRecord, toRecord) {
+  return toTenths(toRecord.odometerKm - fromRecord.odometerKm);
+}
+
 export function computeDistanceKm(fromRecord, toRecord) {
-  return (toTenths(toRecord.odometerKm) - toTenths(fromRecord.odometerKm)) / 10;
+  return computeDistanceTenths(fromRecord, toRecord) / 10;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { createFakeBilling } from '../../dev/billing.fake';
-import { parseBackup } from '../../src/domain/backup';
+import { buildSettings } from '../../src/domain/ledger';
+import { groupRecordsByVehicle } from '../../src/domain/records';
 import { writeEntitlement } from '../../src/services/entitlementStorage';
 import { replaceLedger } from '../../src/services/ledgerStorage';
 import { createFakeStorage } from './fakeStorage';
@@ -8,9 +9,12 @@ import { createFakeStorage } from './fakeStorage';
 export async function createSeededStorage({ backup, isPro = false } = {}) {
   const storage = createFakeStorage();
   if (backup) {
+    const { vehicles, records, settings } = backup;
     await replaceLedger(storage, {
-      ...parseBackup(JSON.stringify(backup)),
       generation: 'seed',
+      vehicles,
+      settings: buildSettings(vehicles, settings),
+      recordsByVehicleId: groupRecordsByVehicle(vehicles, records),
     });
   }
   if (isPro) {

@@ -14,7 +14,7 @@ import { Fill, Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 import { Caption, Typography } from '../common/Typography';
 
-export function DateTile({ timestamp }) {
+function DateTile({ timestamp }) {
   const styles = useStyles();
   const date = dayjs(timestamp);
   return (

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 
 /** Resolves with the picked date, or null when the dialog is dismissed. */
-function openDialog({ mode, value, maximumDate }) {
+export function openDialog({ mode, value, maximumDate }) {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
@@ -19,7 +19,13 @@ function openDialog({ mode, value, maximumDate }) {
   });
 }
 
-function InlinePicker({ mode, value, maximumDate, accentColor, onChange }) {
+export function InlinePicker({
+  mode,
+  value,
+  maximumDate,
+  accentColor,
+  onChange,
+}) {
   return (
     <DateTimePicker
       mode={mode}
