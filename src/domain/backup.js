@@ -65,7 +65,7 @@ function parseJson(text) {
     return JSON.parse(trimmedText);
   } catch {
     throw new InvalidBackupError(
-      "It isn't a JSON file, or it was cut short. A CSV export can't be restored.",
+      "It isn't a JSON file, or it was cut short or damaged by an edit. A CSV export can't be restored.",
     );
   }
 }

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 const TIMESTAMP_PATTERN =
-  /^[12]\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)$/;
+  /^[12]\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])[T ](?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-](?:[01]\d|2[0-3]):?[0-5]\d)$/;
 const STORED_TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
 
 function hasExistingDay(timestamp) {
@@ -29,8 +29,10 @@ export function normalizeTimestamp(value) {
     return null;
   }
   const isStoredForm =
-    value.length === STORED_TIMESTAMP_LENGTH && value.endsWith('Z');
-  return isStoredForm ? value : new Date(value).toISOString();
+    value.length === STORED_TIMESTAMP_LENGTH && value[10] === 'T' && value.endsWith('Z');
+  if (isStoredForm) { return value; }
+ const strictText = value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+ return new Date(strictText).toISOString();
 }
 
 /**
