@@ -29,8 +29,6 @@ export const files = {
     createFile(new Blob([text], { type: mimeType }), name),
   shareFile: downloadFile,
   saveFile: downloadFile,
-  // Object URLs do not outlive the page.
-  removeCachedFiles: async () => {},
 
   async pickTextFile(assertSize) {
     const file = await openFileDialog();

@@ -29,10 +29,16 @@ export function normalizeTimestamp(value) {
     return null;
   }
   const isStoredForm =
-    value.length === STORED_TIMESTAMP_LENGTH && value[10] === 'T' && value.endsWith('Z');
-  if (isStoredForm) { return value; }
- const strictText = value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
- return new Date(strictText).toISOString();
+    value.length === STORED_TIMESTAMP_LENGTH &&
+    value[10] === 'T' &&
+    value.endsWith('Z');
+  if (isStoredForm) {
+    return value;
+  }
+  const strictText = value
+    .replace(' ', 'T')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return new Date(strictText).toISOString();
 }
 
 /**

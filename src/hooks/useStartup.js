@@ -3,12 +3,11 @@ import { useDispatch } from 'react-redux';
 import { loadStoredData } from '../store/thunks/launch';
 import { refreshOwnership } from '../store/thunks/purchase';
 import { useForegroundEffect } from './useForegroundEffect';
-import { useServices } from './useServices';
 
 /** Loads the ledger at launch, and checks for a purchase then and on each foreground. */
 export function useStartup() {
   const dispatch = useDispatch();
-  const { files } = useServices();
+
   const checkOwnership = useCallback(
     () => dispatch(refreshOwnership()),
     [dispatch],
@@ -16,9 +15,7 @@ export function useStartup() {
 
   useEffect(() => {
     dispatch(loadStoredData()).then(checkOwnership);
-    // Best effort: the system also evicts cached files.
-    files.removeCachedFiles().catch(() => {});
-  }, [checkOwnership, dispatch, files]);
+  }, [checkOwnership, dispatch]);
 
   useForegroundEffect(checkOwnership);
 }

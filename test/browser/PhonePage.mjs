@@ -46,6 +46,12 @@ export class PhonePage {
     }
   }
 
+  /** Waits until the app has focused the field `label`, without tapping it. */
+  async typeIntoFocusedField(label, text) {
+    await this.page.locator(`input[aria-label="${label}"]:focus`).waitFor();
+    await this.page.keyboard.type(text);
+  }
+
   waitForText(text) {
     return this.page
       .getByText(text)

@@ -47,7 +47,9 @@ test('a repeat charge takes two typed numbers and three taps', async context => 
   const phone = await openPhone(context, { backup: demoBackup });
 
   await phone.press('Add charge');
-  await phone.page.keyboard.type('34102\n38.4');
+  await phone.typeIntoFocusedField('Odometer', '34102');
+  await phone.page.keyboard.press('Enter');
+  await phone.typeIntoFocusedField('Energy', '38.4');
   await phone.press('¥0.58/kWh', 'radio');
   await phone.press('Save charge');
 

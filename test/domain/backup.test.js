@@ -89,10 +89,12 @@ describe('parseBackup accepts', () => {
     expect(parseContent(content).records).toEqual([buildRecord()]);
   });
 
-  it.each(['2026-12-01T08:30:00+08:00', '2026-12-01T08:30+0800', '2026-12-01 00:30:00.000Z'])('the timestamp %s, which it stores as UTC', chargedAt => {
-    const [record] = parseContent(
-      withRecord({ chargedAt }),
-    ).records;
+  it.each([
+    '2026-12-01T08:30:00+08:00',
+    '2026-12-01T08:30+0800',
+    '2026-12-01 00:30:00.000Z',
+  ])('the timestamp %s, which it stores as UTC', chargedAt => {
+    const [record] = parseContent(withRecord({ chargedAt })).records;
 
     expect(record.chargedAt).toBe('2026-12-01T00:30:00.000Z');
   });

@@ -46,7 +46,6 @@ export function createFakeServices(storage) {
       shareFile: jest.fn(async () => {}),
       saveFile: jest.fn(async () => true),
       pickTextFile: jest.fn(async () => null),
-      removeCachedFiles: jest.fn(async () => {}),
     },
     imageCapture: {
       capturePng: jest.fn(async (_, name) => ({ name, mimeType: 'image/png' })),

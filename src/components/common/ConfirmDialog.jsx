@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../config/tokens';
 import { createUseStyles } from '../../hooks/createUseStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -17,6 +17,7 @@ export function ConfirmDialog({
   onCancel,
 }) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   useAnnouncement(isVisible && `${title} ${message}`);
 
   function handleConfirm() {
@@ -32,6 +33,7 @@ export function ConfirmDialog({
       style={styles.dialog}
     >
       <ScrollView
+        style={{ maxHeight: height * 0.75 }}
         contentContainerStyle={styles.content}
         alwaysBounceVertical={false}
       >
@@ -55,7 +57,6 @@ export function ConfirmDialog({
 const useStyles = createUseStyles(colors => ({
   wrapper: { padding: 28 },
   dialog: {
-    maxHeight: '100%',
     borderRadius: 28,
     backgroundColor: colors.overlay,
   },

@@ -12,6 +12,10 @@ const DATABASE_NAME = 'kilotally';
 
 /** Builds the `services` of `App` for a phone. docs/architecture.md describes each. */
 export function createNativeServices(billing) {
+  // Once per process, not per mount: Android may remount the app while a save
+  // dialog still needs its file. On failure the system evicts the files later.
+  removeCachedFiles().catch(() => {});
+
   return {
     storage: createAsyncStorage(DATABASE_NAME),
     files: {
@@ -19,7 +23,6 @@ export function createNativeServices(billing) {
       shareFile,
       saveFile,
       pickTextFile,
-      removeCachedFiles,
     },
     imageCapture: { capturePng },
     dateTimePicker,
