@@ -156,6 +156,18 @@ describe('a multi-vehicle backup on the free tier', () => {
     expect(screen.queryByText('City hatch')).toBeNull();
   });
 
+  it('asks first even on an empty phone', async () => {
+    await launchApp();
+    await press('Restore from a backup');
+    await chooseBackupFile(demoBackup);
+
+    await press('Replace all data');
+
+    expect(
+      screen.getByText('Without Pro, only Family SUV comes back.'),
+    ).toBeOnTheScreen();
+  });
+
   it('restores every vehicle after Restore purchase', async () => {
     const { billing } = await openRestore();
     billing.outcome = 'alreadyOwned';

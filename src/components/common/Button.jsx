@@ -5,6 +5,9 @@ import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+// Footer buttons stay above the keyboard, where larger ones would hide the form.
+const MAX_LABEL_SCALE = 1.5;
+
 const VARIANTS = {
   filled: { color: 'onPrimary', background: 'primary' },
   accent: { color: 'onAccent', background: 'accent' },
@@ -43,7 +46,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {icon && !isBusy && <Glyph icon={icon} color={color} />}
-      <Typography variant="button" color={color} style={styles.label}>
+      <Typography
+        variant="button"
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>

@@ -43,6 +43,13 @@ export function ReplaceActions({ backup, onPickAnother }) {
     : describeContents(ledger.vehicles, ledger.recordsByVehicleId);
   const hasDataToDelete = isUnreadable || ledger.vehicles.length > 0;
 
+  const omitsVehicles = keptVehicles.length < backup.vehicles.length;
+  const consequences = [
+    hasDataToDelete &&
+      `This deletes ${deletedText} from this phone and can't be undone.`,
+    omitsVehicles && `Without Pro, only ${keptVehicles[0].name} comes back.`,
+  ].filter(Boolean);
+
   const restoreTask = useAsyncTask(async () => {
     setProgress(0);
     await waitForFrame();
@@ -78,7 +85,9 @@ export function ReplaceActions({ backup, onPickAnother }) {
         label="Replace all data"
         isBusy={restoreTask.isRunning}
         onPress={
-          hasDataToDelete ? () => setIsConfirming(true) : restoreTask.run
+          consequences.length > 0
+            ? () => setIsConfirming(true)
+            : restoreTask.run
         }
       />
       <Button
@@ -90,7 +99,7 @@ export function ReplaceActions({ backup, onPickAnother }) {
       <ConfirmDialog
         isVisible={isConfirming}
         title="Replace all data?"
-        message={`This deletes ${deletedText} from this phone and restores ${restoredText}. It can't be undone.`}
+        message={consequences.join(' ')}
         confirmLabel="Replace"
         onConfirm={restoreTask.run}
         onCancel={() => setIsConfirming(false)}
