@@ -199,6 +199,11 @@ describe('parseBackup refuses', () => {
       /higher than before/,
     ],
     [
+      'equal battery levels',
+      withRecord({ socBefore: 80, socAfter: 80 }),
+      /higher than before/,
+    ],
+    [
       'February 30',
       withRecord({ chargedAt: '2026-02-30T00:00:00.000Z' }),
       /isn't a real date/,

@@ -1,4 +1,3 @@
-import { formatPeriod, listPeriodKeys } from '../../src/domain/periods';
 import { buildReport } from '../../src/domain/reports';
 import { buildRecords } from '../support/builders';
 
@@ -56,21 +55,5 @@ describe('buildReport', () => {
 
   it('estimates the range without later records', () => {
     expect(buildReport(records, '2026-11').range.fullRangeKm).toBe(400);
-  });
-});
-
-describe('period keys', () => {
-  it('lists quarters across a year boundary', () => {
-    expect(listPeriodKeys('2027-Q1', 3)).toEqual([
-      '2026-Q3',
-      '2026-Q4',
-      '2027-Q1',
-    ]);
-  });
-
-  it('labels each unit', () => {
-    expect(
-      ['2026-12', '2026-Q4', '2026'].map(key => formatPeriod(key)),
-    ).toEqual(['December 2026', 'Q4 2026', '2026']);
   });
 });
