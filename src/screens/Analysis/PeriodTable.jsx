@@ -1,10 +1,8 @@
-import { max, sum } from 'd3-array';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card, Divider } from '../../components/common/Card';
-import { estimateTextWidth } from '../../components/common/estimateTextWidth';
 import { Row } from '../../components/common/Row';
 import {
   Caption,
@@ -12,105 +10,56 @@ import {
   Typography,
 } from '../../components/common/Typography';
 import { BaselineFootnote } from '../../components/ledger/BaselineFootnote';
-import {
-  formatMetric,
-  METRICS,
-  toFigure,
-} from '../../components/ledger/metricFormats';
+import { formatMetric, METRICS } from '../../components/ledger/metricFormats';
 import { SPACING } from '../../config/tokens';
-import {
-  formatPeriod,
-  formatPeriodToDate,
-  isCurrentPeriod,
-} from '../../domain/periods';
+import { formatPeriodToDate, isCurrentPeriod } from '../../domain/periods';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectCurrency } from '../../store/selectors';
+import { COLUMNS, fitGrid, formatCells, getFootnoteMarker } from './periodGrid';
 
 const ROWS_PER_PAGE = 12;
-const FONT_SIZE_RANGE = { min: 10.5, max: 13 };
 const NARROW_PADDING = 10;
-const COLUMN_GAP_EM = 0.5;
-const HEADER_FONT_RATIO = 0.88;
-const COLUMNS = [
-  { metricName: 'totalAmount', header: 'Cost' },
-  { metricName: 'totalEnergyKwh', header: 'kWh' },
-  { metricName: 'distanceKm', header: 'km' },
-  { metricName: 'costPer100Km', header: 'Cost/\n100 km' },
-  { metricName: 'energyPer100Km', header: 'kWh/\n100 km' },
-];
 
-function getMarker(period) {
-  return period.baselineCount > 0 ? '*' : '';
-}
-
-function formatRowLabel(period) {
-  return formatPeriod(period.periodKey, 'short') + getMarker(period);
-}
-
-/** Returns the widths, in em, of the period column and of each of `COLUMNS`. */
-function measureColumns(periods, unitLabel, currency) {
-  const measure = (header, getText) =>
-    Math.max(
-      max(header.split('\n'), line =>
-        estimateTextWidth(line, HEADER_FONT_RATIO),
-      ),
-      max(periods, period => estimateTextWidth(getText(period), 1)),
-    );
-  return [
-    measure(unitLabel, formatRowLabel),
-    ...COLUMNS.map(
-      ({ metricName, header }) =>
-        COLUMN_GAP_EM +
-        measure(header, period => toFigure(metricName, period, currency).value),
-    ),
-  ];
-}
-
-function GridHeader({ unitLabel, grid }) {
+function GridHeader({ grid: { headers, widths, headerFontSize } }) {
   return (
     <Row aria-hidden gap={0} align="flex-end" style={styles.header}>
-      {[unitLabel, ...COLUMNS.map(({ header }) => header)].map(
-        (header, index) => (
-          <Footnote
-            key={header}
-            style={[
-              {
-                flex: grid.widths[index],
-                fontSize: grid.fontSize * HEADER_FONT_RATIO,
-              },
-              index > 0 && styles.number,
-            ]}
-          >
-            {header}
-          </Footnote>
-        ),
-      )}
+      {headers.map((header, index) => (
+        <Footnote
+          key={header}
+          style={[
+            { flex: widths[index], fontSize: headerFontSize },
+            index > 0 && styles.number,
+          ]}
+        >
+          {header}
+        </Footnote>
+      ))}
     </Row>
   );
 }
 
-function GridRow({ period, currency, today, grid: { widths, fontSize } }) {
+function GridRow({ period, currency, today, grid }) {
+  const { widths, fontSize, headerFontSize } = grid;
+  const [label, ...values] = formatCells(period, currency);
   return (
     <Row gap={0}>
       <View style={{ flex: widths[0] }}>
         <Typography variant="captionStrong" style={{ fontSize }}>
-          {formatRowLabel(period)}
+          {label}
         </Typography>
         {isCurrentPeriod(period.periodKey, today) && (
-          <Footnote style={{ fontSize: fontSize * HEADER_FONT_RATIO }}>
-            so far
-          </Footnote>
+          <Footnote style={{ fontSize: headerFontSize }}>so far</Footnote>
         )}
       </View>
-      {COLUMNS.map(({ metricName }, index) => (
+      {values.map((value, index) => (
         <Typography
-          key={metricName}
+          key={COLUMNS[index].metricName}
           variant="caption"
           style={[styles.number, { flex: widths[index + 1], fontSize }]}
         >
-          {toFigure(metricName, period, currency).value}
+          {value}
         </Typography>
       ))}
     </Row>
@@ -124,7 +73,7 @@ function StackedRow({ period, currency, today }) {
       <Row isSpread isWrapping>
         <Typography variant="label">
           {formatPeriodToDate(period.periodKey, today, 'medium') +
-            getMarker(period)}
+            getFootnoteMarker(period)}
         </Typography>
         <Typography variant="label">{format('totalAmount')}</Typography>
       </Row>
@@ -157,14 +106,17 @@ export function PeriodTable({ periods, unitLabel, today }) {
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const shownPeriods = periods.slice(-rowCount).reverse();
 
-  const widths = measureColumns(shownPeriods, unitLabel, currency);
-  const fontSize = Math.min(FONT_SIZE_RANGE.max, availableWidth / sum(widths));
-  const grid = fontSize >= FONT_SIZE_RANGE.min ? { widths, fontSize } : null;
+  const grid = fitGrid({
+    periods: shownPeriods,
+    unitLabel,
+    currency,
+    availableWidth,
+  });
   const PeriodRow = grid ? GridRow : StackedRow;
 
   return (
     <Card style={[styles.card, { paddingHorizontal: padding }]}>
-      {grid && <GridHeader unitLabel={unitLabel} grid={grid} />}
+      {grid && <GridHeader grid={grid} />}
       {shownPeriods.map((period, index) => (
         <Fragment key={period.periodKey}>
           {(grid || index > 0) && <Divider />}

@@ -32,6 +32,13 @@ export function HomeFigures() {
   const currency = useSelector(selectCurrency);
   const [isExplaining, setIsExplaining] = useState(false);
   const cumulativeCost = metrics.chargeCount === 0 ? null : metrics.totalAmount;
+  const cardFigures = [
+    toFigure('energyPer100Km', metrics),
+    {
+      label: 'Cumulative cost',
+      value: formatCompactMoney(cumulativeCost, currency),
+    },
+  ];
 
   return (
     <>
@@ -55,21 +62,16 @@ export function HomeFigures() {
         </Typography>
       </View>
       <Row gap={10} align="stretch">
-        <View style={styles.card}>
-          <Figure
-            isOnHero
-            style={styles.figure}
-            {...toFigure('energyPer100Km', metrics, currency)}
-          />
-        </View>
-        <View style={styles.card}>
-          <Figure
-            isOnHero
-            style={styles.figure}
-            label="Cumulative cost"
-            value={formatCompactMoney(cumulativeCost, currency)}
-          />
-        </View>
+        {cardFigures.map(figure => (
+          <View key={figure.label} style={styles.card}>
+            <Figure
+              isOnHero
+              siblings={cardFigures}
+              style={styles.figure}
+              {...figure}
+            />
+          </View>
+        ))}
       </Row>
       <ExplanationSheet
         isVisible={isExplaining}

@@ -22,16 +22,19 @@ import {
 } from '../../domain/range';
 import { selectRangeEstimate } from '../../store/selectors';
 
+// Keeps each stage name on one line on a narrow phone.
+const MIN_SEGMENT_WIDTHS = [90, 80, 60];
+
 function StageProgress({ progress }) {
   return (
     <Row gap={6} align="flex-start">
       {progress.map((fraction, index) => (
         <Fill
           key={getStageName(index + 1)}
-          style={[styles.segment, index === 0 && styles.firstSegment]}
+          style={[styles.segment, { minWidth: MIN_SEGMENT_WIDTHS[index] }]}
         >
           <FractionBar fraction={fraction} />
-          <Footnote maxFontSizeMultiplier={1.2}>
+          <Footnote maxFontSizeMultiplier={1}>
             {index + 1} {getStageName(index + 1)}
           </Footnote>
         </Fill>
@@ -113,7 +116,6 @@ export function RangeCard({ records }) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.gap },
   segment: { gap: 5 },
-  // Keeps the longest stage name on one line on a narrow phone.
-  firstSegment: { minWidth: 90 },
+
   prompt: { marginBottom: -SPACING.gap, gap: 2 },
 });
