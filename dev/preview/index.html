@@ -22,6 +22,7 @@
         <select name="storageFault">
           <option value="none">works</option>
           <option value="writes">writes fail</option>
+          <option value="stalls">stalls (after a reload)</option>
           <option value="reads">reads fail (after a reload)</option>
         </select>
       </label>

@@ -16,9 +16,12 @@ function withFault(faultName, methodName) {
   };
 }
 
-/** IndexedDB storage whose reads or writes fail while the frame's control says so. */
+/** IndexedDB storage that fails or stalls while the frame's control says so. */
 export const storage = {
-  getAllKeys: () => database.getAllKeys(),
+  getAllKeys: () =>
+    readSetting('storageFault') === 'stalls'
+      ? new Promise(() => {})
+      : database.getAllKeys(),
   getItem: withFault('reads', 'getItem'),
   getMany: withFault('reads', 'getMany'),
   setItem: withFault('writes', 'setItem'),

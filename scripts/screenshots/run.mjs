@@ -16,7 +16,11 @@ const { values: options } = parseArgs({
 const outputDirectory = `out/screenshots/${options.width}`;
 
 async function saveScreenshot(phone, path) {
-  await phone.page.getByRole('button').first().waitFor();
+  await phone.page
+    .locator('[role=button], [role=progressbar]')
+    .visible()
+    .first()
+    .waitFor();
   await phone.page.waitForTimeout(ANIMATION_MS);
   await phone.page.screenshot({ path });
 }

@@ -25,6 +25,10 @@ const openUpgrade = openFromSettings(/^Upgrade to/);
 const openRestore = openFromSettings('Restore from a backup');
 const failWrites = changeSettings({ storageFault: 'writes' });
 
+// The charts call this method while rendering.
+const breakCharts = phone =>
+  phone.page.evaluate(() => delete Array.prototype.toReversed);
+
 const buyWithOutcome = billingOutcome => [
   `upgrade-${billingOutcome}`,
   oneVehicle,
@@ -42,6 +46,8 @@ const ANALYSIS_LEDGERS = [
 ];
 
 export const SCENES = [
+  ['launch', { settings: { storageFault: 'stalls' } }],
+  ['render-error', demo, breakCharts, openTab('Analysis')],
   ['welcome', {}],
   [
     'welcome-errors',
