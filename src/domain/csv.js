@@ -37,10 +37,10 @@ function formatTextCell(text) {
     : Papa.unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
 }
 
-/** `rows` hold formatted cells; `join` writes null as a blank. */
-function formatCsv(columns, rows) {
-  const lines = [columns, ...rows].map(cells => cells.join(','));
-  return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
+/** `formatCells(item)` returns one row's cells; `join` writes null as a blank. */
+function formatCsv(columns, items, formatCells) {
+  const lines = items.map(item => `${formatCells(item).join(',')}\r\n`);
+  return `${BYTE_ORDER_MARK}${columns.join(',')}\r\n${lines.join('')}`;
 }
 
 function padTwoDigits(value) {
@@ -61,7 +61,7 @@ export function formatRecordsCsv(vehicles, records) {
   const nameCellsById = new Map(
     vehicles.map(({ id, name }) => [id, formatTextCell(name)]),
   );
-  const rows = sortRecords(records).map(record => [
+  return formatCsv(RECORD_COLUMNS, sortRecords(records), record => [
     nameCellsById.get(record.vehicleId),
     formatLocalMinute(record.chargedAt),
     record.odometerKm,
@@ -71,11 +71,10 @@ export function formatRecordsCsv(vehicles, records) {
     record.socAfter,
     formatTextCell(record.note),
   ]);
-  return formatCsv(RECORD_COLUMNS, rows);
 }
 
 export function formatSummaryCsv(vehicles, recordsByVehicleId) {
-  const rows = vehicles.map(({ id, name }) => {
+  return formatCsv(SUMMARY_COLUMNS, vehicles, ({ id, name }) => {
     const metrics = computeMetrics(recordsByVehicleId[id]);
     const range = estimateRange(recordsByVehicleId[id]);
     return [
@@ -91,5 +90,4 @@ export function formatSummaryCsv(vehicles, recordsByVehicleId) {
       range.stage,
     ];
   });
-  return formatCsv(SUMMARY_COLUMNS, rows);
 }

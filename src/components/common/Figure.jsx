@@ -48,11 +48,18 @@ export function Figure({
 }) {
   const [width, setWidth] = useState(Infinity);
   const { fontSize } = TEXT_VARIANTS[variant];
+  const availableWidth = width / useFontScale();
   const { labelScale, valueScale } = computeScales(
     siblings,
     fontSize,
-    width / useFontScale(),
+    availableWidth,
   );
+  // The unit shrinks only for its own figure, so that it stays legible.
+  const unitScale = computeScales(
+    [{ label, value, unit }],
+    fontSize,
+    availableWidth,
+  ).valueScale;
   const unitText = formatUnit({ value, unit });
   const secondaryColor = isOnHero ? 'onHeroSecondary' : 'textSecondary';
 
@@ -80,7 +87,7 @@ export function Figure({
         <Typography
           variant="captionStrong"
           color={secondaryColor}
-          style={[styles.unit, { fontSize: CAPTION_FONT_SIZE * valueScale }]}
+          style={[styles.unit, { fontSize: CAPTION_FONT_SIZE * unitScale }]}
         >
           {unitText}
         </Typography>
