@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Button } from 'react-native';
+import { Text } from 'react-native';
 import * as recordsModule from '../../src/domain/records';
 import {
   addCharge,
@@ -216,10 +216,12 @@ describe('date and time', () => {
 
   it('takes the date from an inline picker in a sheet', async () => {
     const InlinePicker = ({ onChange }) => (
-      <Button
-        title="Pick January 3"
+      <Text
+        role="button"
         onPress={() => onChange(new Date('2027-01-03T09:41:00+08:00'))}
-      />
+      >
+        Pick January 3
+      </Text>
     );
     await launchApp({
       backup: buildBackup(),
