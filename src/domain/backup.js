@@ -107,7 +107,13 @@ function assertEntryCounts({ vehicles, records }) {
 
 function findRepeatedEntry(entries) {
   const seenIds = new Set();
-  return entries.find(({ id }, index) => seenIds.add(id).size === index);
+  for (const entry of entries) {
+    if (seenIds.has(entry.id)) {
+      return entry;
+    }
+    seenIds.add(entry.id);
+  }
+  return null;
 }
 
 function assertReferences(vehicles, records) {

@@ -44,15 +44,16 @@ export function summarizePeriod(sortedRecords, periodKey) {
       ? { startIndex: 0, endIndex: sortedRecords.length }
       : findPeriodBounds(sortedRecords, periodKey);
   const sums = sumRecords(sortedRecords, startIndex, endIndex);
-  const perCharge = hundredths => [hundredths, sums.chargeCount * 100];
+  const computeAverage = (hundredths, decimals) =>
+    roundRatio(hundredths, sums.chargeCount * 100, decimals);
 
   return {
     sums,
     metrics: {
       ...deriveMetrics(sums),
       pricePerKwh: roundPricePerKwh(sums),
-      costPerCharge: roundRatio(...perCharge(sums.amountHundredths), 2),
-      energyPerCharge: roundRatio(...perCharge(sums.energyHundredths), 1),
+      costPerCharge: computeAverage(sums.amountHundredths, 2),
+      energyPerCharge: computeAverage(sums.energyHundredths, 1),
     },
     range: estimateRange(sortedRecords.slice(0, endIndex)),
   };

@@ -1,5 +1,5 @@
 /**
- * The store's one-time purchase of Lifetime Pro. Every call rejects with a
+ * The store's one-time purchase of Lifetime Pro. A failed call rejects with a
  * BillingError. docs/releasing.md lists the duties of a store implementation.
  *
  * @typedef {object} Billing

@@ -28,7 +28,7 @@ export const selectCanAddVehicle = state =>
 
 // In the selectors below, `vehicleId` defaults to the selected vehicle.
 
-const selectSelectedVehicleId = state =>
+export const selectSelectedVehicleId = state =>
   selectLedger(state).settings.selectedVehicleId;
 
 export const selectVehicle = (

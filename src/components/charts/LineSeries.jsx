@@ -17,16 +17,15 @@ export function LineSeries({ layout, values, selectedIndex, average }) {
         fill={colors.chart}
         opacity={0.12}
       />
-      {selectedIndex >= 0 && (
-        <Line
-          x1={selectedX}
-          x2={selectedX}
-          y1={layout.top}
-          y2={layout.bottom}
-          stroke={colors.chart}
-          opacity={0.35}
-        />
-      )}
+
+      <Line
+        x1={selectedX}
+        x2={selectedX}
+        y1={layout.top}
+        y2={layout.bottom}
+        stroke={colors.chart}
+        opacity={0.35}
+      />
       {average !== null && (
         <Line
           x1={layout.left}

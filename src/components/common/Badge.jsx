@@ -24,7 +24,7 @@ export function Badge({ label, icon, tone = 'info' }) {
 
 export function BadgeRow({ children }) {
   return (
-    <Row gap={6} isWrapping style={styles.row}>
+    <Row gap={6} rowGap={6} isWrapping>
       {children}
     </Row>
   );
@@ -38,5 +38,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   label: { flexShrink: 1 },
-  row: { rowGap: 6 },
 });

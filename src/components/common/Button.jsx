@@ -34,7 +34,7 @@ export function Button({
       aria-busy={isBusy}
       isDisabled={isDisabled}
       disabled={isBusy || isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         variant !== 'text' && styles.tall,
@@ -70,7 +70,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       isDisabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.iconButton, style]}
     >
       <Glyph icon={icon} size={24} color={color} />
@@ -80,7 +80,7 @@ export function IconButton({
 
 export function LinkButton({ label, icon, onPress }) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.link}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.link}>
       {icon && <Glyph icon={icon} size={18} />}
       <Typography variant="label" color="primary" style={styles.linkLabel}>
         {label}

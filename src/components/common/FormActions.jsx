@@ -14,7 +14,7 @@ export function FormActions({ saveLabel, saveTask, deletion }) {
   return (
     <>
       <SaveErrorNotice error={saveTask.error ?? deletion?.task.error} />
-      <Row gap={10} isWrapping style={styles.row}>
+      <Row gap={10} rowGap={8} isWrapping>
         {deletion && (
           <Button
             variant="destructiveOutlined"
@@ -46,6 +46,5 @@ export function FormActions({ saveLabel, saveTask, deletion }) {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 8 },
   save: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { NUMBER_LIMITS } from '../../domain/limits';
 import { formatNumberInput, parseNumberInput } from '../../domain/numberInput';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { estimateTextWidth } from './estimateTextWidth';
-import { Typography } from './Typography';
+import { Caption, Typography } from './Typography';
 
 // The outlined input has a fixed height, which larger text would overflow.
 const MAX_INPUT_FONT_SCALE = 1.5;
@@ -28,11 +28,7 @@ export function FieldError({ name }) {
 }
 
 export function FieldHint({ children }) {
-  return (
-    <Typography variant="caption" color="textSecondary" style={styles.message}>
-      {children}
-    </Typography>
-  );
+  return <Caption style={styles.message}>{children}</Caption>;
 }
 
 /**

@@ -58,7 +58,7 @@ export function ListRow({
         .join(', ')}
       aria-checked={isChecked}
       aria-busy={isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <InfoRow icon={icon} title={title} subtitle={subtitle}>
         <Accessory isBusy={isBusy} isLocked={isLocked} isChecked={isChecked} />

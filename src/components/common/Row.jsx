@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-/** Lays its children out horizontally, `gap` points apart. */
+/** Lays its children out horizontally, `gap` points apart, with `rowGap` between wrapped lines. */
 export function Row({
   gap = 8,
+  rowGap = 0,
   align = 'center',
   isSpread,
   isWrapping,
@@ -13,7 +14,7 @@ export function Row({
     <View
       style={[
         styles.row,
-        { columnGap: gap, alignItems: align },
+        { columnGap: gap, rowGap, alignItems: align },
         isSpread && styles.spread,
         isWrapping && styles.wrapping,
         style,

@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE } from '../../config/tokens';
 export function Touchable({
   role = 'button',
   isDisabled = false,
+  onPress,
   style,
   ...pressableProps
 }) {
@@ -12,6 +13,8 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled}
+      // Without the event, which a handler could mistake for its own argument.
+      onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -23,6 +23,12 @@ export function Caption(props) {
   return <Typography variant="caption" color="textSecondary" {...props} />;
 }
 
+export function HeroCaption(props) {
+  return (
+    <Typography variant="captionStrong" color="onHeroSecondary" {...props} />
+  );
+}
+
 export function Footnote(props) {
   return <Typography variant="footnote" color="textSecondary" {...props} />;
 }

@@ -1,9 +1,10 @@
-import { formatChange, formatNumber } from '../../domain/format';
+import { formatChange } from '../../domain/format';
 import { formatStage } from '../../domain/range';
 import { Badge } from '../common/Badge';
 import { FigureRow } from '../common/Figure';
 import { Row } from '../common/Row';
 import { Footnote, SectionTitle } from '../common/Typography';
+import { toFigure } from './metricFormats';
 
 const STAGE_BADGES = {
   1: { tone: 'info' },
@@ -25,16 +26,8 @@ export function RangeSummary({ title, range }) {
       {range.stage > 1 && (
         <FigureRow
           figures={[
-            {
-              label: 'Full charge',
-              value: formatNumber(range.fullRangeKm),
-              unit: 'km',
-            },
-            {
-              label: '80% → 10%',
-              value: formatNumber(range.practicalRangeKm),
-              unit: 'km',
-            },
+            { ...toFigure('fullRangeKm', range), label: 'Full charge' },
+            { ...toFigure('practicalRangeKm', range), label: '80% → 10%' },
             {
               label: 'Recent change',
               value: formatChange(range.recentChangePct),

@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import {
   selectPeriods,
   selectRecords,
-  selectVehicle,
+  selectSelectedVehicleId,
 } from '../../store/selectors';
 import { LatestMonthCard } from './LatestMonthCard';
 import { PeriodTable } from './PeriodTable';
@@ -53,7 +53,7 @@ function GroupedAnalysis({ today }) {
 
 export function AnalysisScreen() {
   const today = useToday();
-  const vehicleId = useSelector(state => selectVehicle(state)?.id);
+  const vehicleId = useSelector(selectSelectedVehicleId);
   const records = useSelector(selectRecords);
 
   return (

@@ -3,20 +3,12 @@ import { useSelector } from 'react-redux';
 import { FigureRow } from '../../components/common/Figure';
 import { HeroCard } from '../../components/common/HeroCard';
 import { Row } from '../../components/common/Row';
-import { Typography } from '../../components/common/Typography';
+import { HeroCaption, Typography } from '../../components/common/Typography';
 import { BaselineFootnote } from '../../components/ledger/BaselineFootnote';
 import { formatMetric, toFigure } from '../../components/ledger/metricFormats';
 import { formatCount } from '../../domain/format';
 import { findLatestCompleteMonth, formatPeriod } from '../../domain/periods';
 import { selectCurrency, selectPeriods } from '../../store/selectors';
-
-function HeroCaption({ children }) {
-  return (
-    <Typography variant="captionStrong" color="onHeroSecondary">
-      {children}
-    </Typography>
-  );
-}
 
 export function LatestMonthCard({ records, today }) {
   const currency = useSelector(selectCurrency);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { estimateTextWidth } from '../../components/common/estimateTextWidth';
 import { FieldError, NumberField } from '../../components/common/FormField';
@@ -57,7 +57,7 @@ export function CostFields({ energyKwh }) {
   return (
     <>
       <View>
-        <Row gap={10} isWrapping style={styles.row}>
+        <Row gap={10} rowGap={8} isWrapping>
           <Fill style={{ minWidth }}>
             <NumberField
               name="energyKwh"
@@ -89,7 +89,3 @@ export function CostFields({ energyKwh }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { rowGap: 8 },
-});

@@ -69,7 +69,7 @@ export function DateTimeField({ initialTimestamp, timestamp }) {
 
   return (
     <View>
-      <Row gap={10} isWrapping style={styles.chips}>
+      <Row gap={10} rowGap={8} isWrapping>
         <Chip
           icon="calendar"
           label={dateText}
@@ -112,7 +112,6 @@ export function DateTimeField({ initialTimestamp, timestamp }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 8 },
   notice: { marginTop: 8 },
   // The iOS calendar is 320 points wide, so it needs the sheet's margins too.
   picker: {

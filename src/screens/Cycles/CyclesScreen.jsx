@@ -11,6 +11,7 @@ import { Typography } from '../../components/common/Typography';
 import { NewestFirstList } from '../../components/layout/NewestFirstList';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { AddChargeButton } from '../../components/ledger/AddChargeButton';
+import { toFigure } from '../../components/ledger/metricFormats';
 import { SPACING } from '../../config/tokens';
 import { formatNumber } from '../../domain/format';
 import {
@@ -43,11 +44,7 @@ function CyclesSummary({ cycles }) {
               value: formatNumber(range.coveredKm),
               unit: 'km',
             },
-            {
-              label: 'Full charge',
-              value: formatNumber(range.fullRangeKm),
-              unit: 'km',
-            },
+            { ...toFigure('fullRangeKm', range), label: 'Full charge' },
           ]}
         />
         <Typography variant="caption" color="onHeroSecondary">

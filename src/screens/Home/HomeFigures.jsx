@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/common/Button';
 import { Figure } from '../../components/common/Figure';
 import { Row } from '../../components/common/Row';
-import { Typography } from '../../components/common/Typography';
+import { HeroCaption } from '../../components/common/Typography';
 import { toFigure } from '../../components/ledger/metricFormats';
 import { VehicleSwitcher } from '../../components/ledger/VehicleSwitcher';
 import { RADII } from '../../config/tokens';
@@ -57,9 +57,7 @@ export function HomeFigures() {
           variant="headlineFigure"
           {...toFigure('costPer100Km', metrics, currency)}
         />
-        <Typography variant="captionStrong" color="onHeroSecondary">
-          {describeBasis(metrics)}
-        </Typography>
+        <HeroCaption>{describeBasis(metrics)}</HeroCaption>
       </View>
       <Row gap={10} align="stretch">
         {cardFigures.map(figure => (

@@ -14,14 +14,14 @@ import { VehicleSwitcher } from '../../components/ledger/VehicleSwitcher';
 import {
   selectPeriods,
   selectRecords,
-  selectVehicle,
+  selectSelectedVehicleId,
 } from '../../store/selectors';
 import { MonthHeader } from './MonthHeader';
 
 const endIndexBisector = bisector(month => month.endIndex);
 
 export function RecordsScreen() {
-  const vehicleId = useSelector(state => selectVehicle(state)?.id);
+  const vehicleId = useSelector(selectSelectedVehicleId);
   const records = useSelector(selectRecords);
   const months = useSelector(state => selectPeriods(state, 'month'));
   const bottomInset = useFloatingButtonInset();

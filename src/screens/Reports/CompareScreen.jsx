@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
@@ -29,7 +28,7 @@ function VehicleSelection({ vehicles }) {
 
   return (
     <>
-      <Row isWrapping style={styles.chips}>
+      <Row rowGap={8} isWrapping>
         {vehicles.map(({ id, name }) => {
           const isSelected = selectedIds.includes(id);
           return (
@@ -86,7 +85,3 @@ export function CompareScreen({ navigation }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 8 },
-});

@@ -71,7 +71,7 @@ export function CurrencyScreen() {
           Only the symbol changes. Nothing is converted.
         </Typography>
       </HeroCard>
-      <Row role="radiogroup" isWrapping style={styles.symbols}>
+      <Row role="radiogroup" rowGap={8} isWrapping style={styles.symbols}>
         {COMMON_SYMBOLS.map(commonSymbol => (
           <View key={commonSymbol} style={styles.symbol}>
             <Chip
@@ -104,6 +104,6 @@ export function CurrencyScreen() {
 
 const styles = StyleSheet.create({
   preview: { gap: 4 },
-  symbols: { rowGap: 8, paddingVertical: 4 },
+  symbols: { paddingVertical: 4 },
   symbol: { flexGrow: 1, flexBasis: '21%' },
 });

@@ -5,7 +5,7 @@ import { Button } from '../../components/common/Button';
 import { Glyph } from '../../components/common/Glyph';
 import { SaveErrorNotice } from '../../components/common/Notice';
 import { Fill, Row } from '../../components/common/Row';
-import { Typography } from '../../components/common/Typography';
+import { HeroCaption, Typography } from '../../components/common/Typography';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { addVehicle } from '../../store/thunks/vehicles';
 import { useVehicleForm } from './useVehicleForm';
@@ -26,9 +26,7 @@ function Introduction() {
       <Row>
         <Glyph icon="shield-check" size={18} color="onHeroSecondary" />
         <Fill>
-          <Typography variant="captionStrong" color="onHeroSecondary">
-            No sign-in. Your data stays on this phone.
-          </Typography>
+          <HeroCaption>No sign-in. Your data stays on this phone.</HeroCaption>
         </Fill>
       </Row>
     </View>
