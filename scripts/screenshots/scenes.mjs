@@ -10,11 +10,11 @@ const changeSettings = settings => phone => phone.changeSettings(settings);
 const chooseFile = content => phone =>
   phone.chooseBackupFile(JSON.stringify(content));
 
-const free = backup => ({ backup });
-const pro = backup => ({ backup, isPro: true });
-const tall = (options, height = 2050) => ({ ...options, height });
-const demo = pro(ledgers.demo);
-const oneVehicle = free(ledgers.oneVehicle);
+const withFreeTier = backup => ({ backup });
+const withPro = backup => ({ backup, isPro: true });
+const withHeight = (options, height = 2050) => ({ ...options, height });
+const demo = withPro(ledgers.demo);
+const oneVehicle = withFreeTier(ledgers.oneVehicle);
 
 const openAddCharge = press('Add charge');
 const openEditCharge = press(/^Charge of Jan 3/);
@@ -26,7 +26,7 @@ const openRestore = openFromSettings('Restore from a backup');
 const failWrites = changeSettings({ storageFault: 'writes' });
 
 // The charts call this method while rendering.
-const breakCharts = phone =>
+const injectRenderError = phone =>
   phone.page.evaluate(() => delete Array.prototype.toReversed);
 
 const buyWithOutcome = billingOutcome => [
@@ -47,7 +47,7 @@ const ANALYSIS_LEDGERS = [
 
 export const SCENES = [
   ['launch', { settings: { storageFault: 'stalls' } }],
-  ['render-error', demo, breakCharts, openTab('Analysis')],
+  ['render-error', demo, injectRenderError, openTab('Analysis')],
   ['welcome', {}],
   [
     'welcome-errors',
@@ -58,12 +58,12 @@ export const SCENES = [
   ['recovery', { settings: { storageFault: 'reads' } }, press('Retry')],
 
   ['home', demo],
-  ['home-full', tall(demo, 1150)],
-  ['home-empty', free(ledgers.noRecords)],
-  ['home-stage-1', free(ledgers.oneRecord)],
+  ['home-full', withHeight(demo, 1150)],
+  ['home-empty', withFreeTier(ledgers.noRecords)],
+  ['home-stage-1', withFreeTier(ledgers.oneRecord)],
   [
     'home-stage-2-banner',
-    free(ledgers.oneRecord),
+    withFreeTier(ledgers.oneRecord),
     phone =>
       phone.addCharge({
         Odometer: '33830.1',
@@ -73,16 +73,16 @@ export const SCENES = [
         'Battery % after': '90',
       }),
   ],
-  ['home-long-values', tall(free(ledgers.longValues), 1200)],
+  ['home-long-values', withHeight(withFreeTier(ledgers.longValues), 1200)],
   ['home-explanation', demo, press('How the figures work')],
   ['home-switcher', demo, press(/^Switch vehicle/)],
   ['home-undo', demo, openEditCharge, press('Delete'), press('Delete charge')],
 
   ['cycles', demo, openCycles],
-  ['cycles-nightly', free(ledgers.nightlyCharges), openCycles],
-  ['cycles-empty', free(ledgers.noRecords), openCycles],
+  ['cycles-nightly', withFreeTier(ledgers.nightlyCharges), openCycles],
+  ['cycles-empty', withFreeTier(ledgers.noRecords), openCycles],
 
-  ['charge-first', free(ledgers.noRecords), openAddCharge],
+  ['charge-first', withFreeTier(ledgers.noRecords), openAddCharge],
   [
     'charge-add',
     demo,
@@ -99,7 +99,7 @@ export const SCENES = [
   ],
   [
     'charge-warnings',
-    tall(free(ledgers.twoRecords), 1000),
+    withHeight(withFreeTier(ledgers.twoRecords), 1000),
     openAddCharge,
     fill({
       Odometer: '5200',
@@ -110,7 +110,7 @@ export const SCENES = [
   ],
   [
     'charge-long-values',
-    free(ledgers.longValues),
+    withFreeTier(ledgers.longValues),
     openEditCharge,
     press(/didn't log/, 'checkbox'),
   ],
@@ -132,37 +132,42 @@ export const SCENES = [
   ['charge-delete', demo, openEditCharge, press('Delete')],
 
   ['records', demo, openTab('Records')],
-  ['records-empty', free(ledgers.noRecords), openTab('Records')],
-  ['records-long-values', free(ledgers.longValues), openTab('Records')],
+  ['records-empty', withFreeTier(ledgers.noRecords), openTab('Records')],
+  ['records-long-values', withFreeTier(ledgers.longValues), openTab('Records')],
 
   ['analysis', demo, openTab('Analysis')],
-  ['analysis-full', tall(oneVehicle, 2200), openTab('Analysis')],
+  ['analysis-full', withHeight(oneVehicle, 2200), openTab('Analysis')],
   [
     'analysis-quarter',
-    tall(demo),
+    withHeight(demo),
     openTab('Analysis'),
     press('Quarter', 'radio'),
     press('km', 'radio'),
   ],
-  ['analysis-year', tall(demo), openTab('Analysis'), press('Year', 'radio')],
-  ['analysis-noRecords', free(ledgers.noRecords), openTab('Analysis')],
-  ['analysis-oneRecord', free(ledgers.oneRecord), openTab('Analysis')],
+  [
+    'analysis-year',
+    withHeight(demo),
+    openTab('Analysis'),
+    press('Year', 'radio'),
+  ],
+  ['analysis-noRecords', withFreeTier(ledgers.noRecords), openTab('Analysis')],
+  ['analysis-oneRecord', withFreeTier(ledgers.oneRecord), openTab('Analysis')],
   ...ANALYSIS_LEDGERS.map(name => [
     `analysis-${name}`,
-    tall(free(ledgers[name])),
+    withHeight(withFreeTier(ledgers[name])),
     openTab('Analysis'),
   ]),
 
   ['report', demo, ...openFromAnalysis('Annual report')],
   [
     'report-month',
-    tall(demo, 1500),
+    withHeight(demo, 1500),
     ...openFromAnalysis('Monthly reports'),
     press('Later'),
   ],
   [
     'report-long-values',
-    tall(pro(ledgers.longValues), 1600),
+    withHeight(withPro(ledgers.longValues), 1600),
     ...openFromAnalysis('Annual report'),
   ],
   [
@@ -173,18 +178,18 @@ export const SCENES = [
   ],
   [
     'report-empty',
-    pro(ledgers.noRecords),
+    withPro(ledgers.noRecords),
     ...openFromAnalysis('Annual report'),
   ],
   ['compare', demo, ...openFromAnalysis('Compare vehicles')],
   [
     'compare-four',
-    tall(pro(ledgers.fiveVehicles), 2700),
+    withHeight(withPro(ledgers.fiveVehicles), 2700),
     ...openFromAnalysis('Compare vehicles'),
   ],
   [
     'compare-one',
-    pro(ledgers.oneVehicle),
+    withPro(ledgers.oneVehicle),
     ...openFromAnalysis('Compare vehicles'),
   ],
 
@@ -226,19 +231,19 @@ export const SCENES = [
   ],
   [
     'restore-preview',
-    pro(ledgers.twoRecords),
+    withPro(ledgers.twoRecords),
     ...openRestore,
     chooseFile(ledgers.demo),
   ],
   [
     'restore-free',
-    free(ledgers.twoRecords),
+    withFreeTier(ledgers.twoRecords),
     ...openRestore,
     chooseFile(ledgers.demo),
   ],
   [
     'restore-confirm',
-    pro(ledgers.twoRecords),
+    withPro(ledgers.twoRecords),
     ...openRestore,
     chooseFile(ledgers.demo),
     press('Replace all data'),
