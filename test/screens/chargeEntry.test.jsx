@@ -205,6 +205,15 @@ describe('date and time', () => {
     expect(readFigure('Cumulative cost')).toBe('¥70');
   });
 
+  it('offers no date before 1900', async () => {
+    const { dateTimePicker } = await openChargeForm();
+
+    await press(/^Date, /);
+
+    const [{ minimumDate }] = dateTimePicker.openDialog.mock.lastCall;
+    expect(minimumDate.getFullYear()).toBe(1900);
+  });
+
   it('reports a picker that fails to open', async () => {
     const { dateTimePicker } = await openChargeForm();
     dateTimePicker.openDialog.mockRejectedValueOnce(new Error('No activity'));

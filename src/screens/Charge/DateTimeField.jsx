@@ -20,6 +20,8 @@ import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 
 const SHEET_TITLES = { date: 'Date', time: 'Time' };
+// The iOS picker reaches year 1, but period keys and backups need 4-digit years.
+const EARLIEST_DATE = new Date(1900, 0, 2);
 
 export function DateTimeField({ initialTimestamp, timestamp }) {
   const { colors } = useTheme();
@@ -36,6 +38,7 @@ export function DateTimeField({ initialTimestamp, timestamp }) {
     return {
       mode,
       value,
+      minimumDate: value < EARLIEST_DATE ? undefined : EARLIEST_DATE,
       maximumDate: value > endOfToday ? undefined : endOfToday,
     };
   }

@@ -5,11 +5,12 @@ import { Platform } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 
 /** Resolves with the picked date, or null when the dialog is dismissed. */
-export function openDialog({ mode, value, maximumDate }) {
+export function openDialog({ mode, value, minimumDate, maximumDate }) {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
+      minimumDate,
       maximumDate,
       is24Hour: uses24HourClock(),
       onValueChange: (_, date) => resolve(date),
@@ -22,6 +23,7 @@ export function openDialog({ mode, value, maximumDate }) {
 export function InlinePicker({
   mode,
   value,
+  minimumDate,
   maximumDate,
   accentColor,
   onChange,
@@ -31,6 +33,7 @@ export function InlinePicker({
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
       value={value}
+      minimumDate={minimumDate}
       maximumDate={maximumDate}
       accentColor={accentColor}
       onValueChange={(_, date) => onChange(date)}
